@@ -1,0 +1,12 @@
+/** Caches `compute` per key for as long as the returned function is referenced. */
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

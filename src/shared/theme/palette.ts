@@ -1,0 +1,62 @@
+export const LIGHT_PALETTE = {
+  page: '#F7F6FB',
+  card: '#FFFFFF',
+  input: '#F1F0F9',
+  track: '#E8E7F2',
+  thumb: '#FFFFFF',
+  text: '#1D1A49',
+  textSecondary: '#625F88',
+  accent: '#1468C0',
+  accentTint: '#E3F0FD',
+  dose: '#6F42CF',
+  doseTint: '#EFE8FD',
+  body: '#0A7562',
+  bodyTint: '#DFF4EF',
+  symptom: '#A2520A',
+  symptomTint: '#FDEEDC',
+  error: '#C0262D',
+  errorTint: '#FDE9E9',
+  /** Foreground on a fill of `accent`, `error` or `text`. */
+  onFill: '#FFFFFF',
+  headerStart: '#7A4BD6',
+  headerMiddle: '#1F72CF',
+  headerEnd: '#8558D8',
+  buttonEdge: '#7A4BD6',
+  buttonMiddle: '#1F72CF',
+  onGradient: '#FFFFFF',
+  gradientShade: 'rgba(29, 26, 73, 0.3)',
+  gradientHighlight: 'rgba(255, 255, 255, 0.12)',
+  gradientDivider: 'rgba(255, 255, 255, 0.25)',
+  backdrop: '#1D1A49',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+export type ColorName = keyof Palette;
+/** A colour that has a matching tint. */
+export type Tone = 'accent' | 'dose' | 'body' | 'symptom' | 'error';
+
+export const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  page: '#121029',
+  card: '#1E1B3F',
+  input: '#2A2752',
+  track: '#2A2752',
+  thumb: '#474279',
+  text: '#F1F0FA',
+  textSecondary: '#ABA8CF',
+  accent: '#74B9FF',
+  accentTint: '#1C3560',
+  dose: '#BFA2FF',
+  doseTint: '#352A66',
+  body: '#5FD6BC',
+  bodyTint: '#15403F',
+  symptom: '#F5B56B',
+  symptomTint: '#46321F',
+  error: '#FF9494',
+  errorTint: '#4A2233',
+  onFill: '#121029',
+  headerStart: '#4A2C94',
+  headerMiddle: '#174C92',
+  headerEnd: '#54369C',
+  backdrop: '#000000',
+};

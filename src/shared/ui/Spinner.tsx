@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { usePalette } from '../theme/themeContext';
+
+export const Spinner = (): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={usePalette().accent}
+      style={styles.spinner}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: { padding: 24 },
+});
