@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { chromium } = require('@playwright/test');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
@@ -19,4 +20,14 @@ function getLaunchOptions() {
   return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
 }
 
-module.exports = { getLaunchOptions };
+/** Calls `task` with a browser, and closes the browser afterwards. */
+async function runWithChromium(task) {
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    await task(browser);
+  } finally {
+    await browser.close();
+  }
+}
+
+module.exports = { getLaunchOptions, runWithChromium };

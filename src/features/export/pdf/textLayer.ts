@@ -18,6 +18,7 @@ export type TextLayer = {
 type BlockFont = { name: string; weight: FontWeight; firstCodePoint: number; codes: Set<number> };
 
 const BLOCK_SIZE = 256;
+const UNUSED_CODE_WIDTH = 500;
 const PRINTABLE_ASCII_CODES = Array.from({ length: 95 }, (_, index) => 32 + index);
 // Printable ASCII except parentheses and backslash, which a literal string would have to escape.
 const LITERAL_TEXT = /^[ -'*-[\]-~]*$/;
@@ -50,10 +51,13 @@ function buildFontObject(
   glyphObjectId: number,
   toUnicodeObjectId: number,
 ): string {
-  const firstCode = Math.min(...font.codes);
+  // Poppler infers a Type 3 font's size from its first width, so the range starts at an unused code.
+  const firstCode = Math.max(0, Math.min(...font.codes) - 1);
   const lastCode = Math.max(...font.codes);
   const widths = Array.from({ length: lastCode - firstCode + 1 }, (_, index) =>
-    getGlyphWidth(font.firstCodePoint + firstCode + index, font.weight),
+    font.codes.has(firstCode + index)
+      ? getGlyphWidth(font.firstCodePoint + firstCode + index, font.weight)
+      : UNUSED_CODE_WIDTH,
   );
   return (
     '<</Type/Font/Subtype/Type3/FontBBox[0 -250 1000 950]/FontMatrix[.001 0 0 .001 0 0]' +

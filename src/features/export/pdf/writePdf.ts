@@ -5,8 +5,8 @@ import { readJpegHeader } from './readJpegHeader';
 import { buildStreamObject, createTextLayer, encodeUtf16Hex } from './textLayer';
 
 export const CAPTURE_DPI = 150;
-export const CAPTURE_JPEG_QUALITY = 0.8;
-export const ESTIMATED_PAGE_BYTES = 115_000;
+export const CAPTURE_JPEG_QUALITY = 0.7;
+export const ESTIMATED_PAGE_BYTES = 120_000;
 
 /** Displays `page` and resolves to its image as a base64 JPEG. A rejection aborts the export. */
 export type CapturePage = (page: ReportPage, pageIndex: number) => Promise<string>;
