@@ -1,5 +1,6 @@
 import { toLocalDate } from '../../shared/dates/localDate';
 import {
+  allocateBackupPath,
   isLatestCopy,
   isRetainedBackup,
   listBackupFiles,
@@ -48,11 +49,16 @@ export async function preserveCurrentRecords(files: FileSystem, now: number): Pr
   const paths = (await pathExists(files, dataFile)) ? [dataFile, ...copyPaths] : copyPaths;
 
   for (const path of paths) {
-    const { records } = await readRecordsFile(files, path);
+    const { records, error } = await readRecordsFile(files, path);
     if (records) {
       await ensurePreRestoreBackup(files, await files.readBase64(path), now);
       return;
     }
-    await quarantineFile(files, path);
+    if (error === 'unreadable' && path !== dataFile) {
+      // The failure may be transient and this the only good copy, so it stays restorable.
+      await files.moveFile(path, await allocateBackupPath(files, 'prerestore', now));
+    } else {
+      await quarantineFile(files, path);
+    }
   }
 }

@@ -66,8 +66,8 @@ function classifyMalformedJson(text: string): FileError {
   if (!text.includes(`"${FORMAT_NAME}"`)) {
     return buildHeader('').startsWith(text) ? 'truncated' : 'unknownFormat';
   }
-  // Two closing braces in a row occur only at the end of a complete file.
-  return /}\s*}$/.test(text.slice(-64)) ? 'altered' : 'truncated';
+  // Three closing braces in a row occur only at the end of a complete file.
+  return /}\s*}\s*}$/.test(text.slice(-64)) ? 'altered' : 'truncated';
 }
 
 /** Parses a file of unknown origin, checking its format, version, checksum and every record. */

@@ -23,20 +23,18 @@ const ACTIVATION_DISTANCE = 12;
 // On release, the row is projected this far ahead at its current velocity.
 const PROJECTION_SECONDS = 0.05;
 
-type RowPosition = 'closed' | 'moving' | 'open';
-
 function settleRow(
   offset: SharedValue<number>,
-  position: RowPosition,
-  onSettled: (position: RowPosition) => void,
+  isOpen: boolean,
+  onSettled: (isOpen: boolean) => void,
 ): void {
   'worklet';
   offset.value = withTiming(
-    position === 'open' ? -ACTION_WIDTH : 0,
+    isOpen ? -ACTION_WIDTH : 0,
     { duration: MOTION_DURATION_MS },
     isFinished => {
       if (isFinished) {
-        scheduleOnRN(onSettled, position);
+        scheduleOnRN(onSettled, isOpen);
       }
     },
   );
@@ -63,7 +61,7 @@ export const SwipeToDeleteRow = ({
 }: SwipeToDeleteRowProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [position, setPosition] = useState<RowPosition>('closed');
+  const [isRevealed, setIsRevealed] = useState(false);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
 
@@ -72,34 +70,26 @@ export const SwipeToDeleteRow = ({
       Gesture.Pan()
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-        .onStart(() => scheduleOnRN(setPosition, 'moving'))
+        .onStart(() => scheduleOnRN(setIsRevealed, true))
         .onChange(({ changeX }) => {
           offset.value = clamp(offset.value + changeX, -ACTION_WIDTH, 0);
         })
         .onEnd(({ velocityX }) => {
           const projectedOffset = offset.value + velocityX * PROJECTION_SECONDS;
-          settleRow(offset, projectedOffset < -ACTION_WIDTH / 2 ? 'open' : 'closed', setPosition);
+          settleRow(offset, projectedOffset < -ACTION_WIDTH / 2, setIsRevealed);
         }),
     [offset],
   );
 
-  const handleRowPress = (): void => {
-    if (position === 'closed') {
-      onPress();
-    } else if (position === 'open') {
-      settleRow(offset, 'closed', setPosition);
-    }
-  };
-
   const handleDeletePress = (): void => {
     offset.value = 0;
-    setPosition('closed');
+    setIsRevealed(false);
     onDelete();
   };
 
   return (
     <View>
-      {position !== 'closed' && (
+      {isRevealed && (
         <FadePressable
           aria-label={t('common.delete')}
           onPress={handleDeletePress}
@@ -117,11 +107,18 @@ export const SwipeToDeleteRow = ({
             aria-label={accessibleName}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={onDelete}
-            onPress={handleRowPress}
+            onPress={isRevealed ? undefined : onPress}
             style={style}
           >
             {children}
           </FadePressable>
+          {isRevealed && (
+            <FadePressable
+              aria-label={t('common.hideDelete')}
+              onPress={() => settleRow(offset, false, setIsRevealed)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </Animated.View>
       </GestureDetector>
     </View>

@@ -55,8 +55,13 @@ export const WeekRow = ({
     const day = findByDate(days, date);
     const types = RECORD_TYPES.filter(type => day && countDayRecords(day, type) > 0);
     const isPlanned = activePlan !== undefined && isPlannedDate(activePlan, date);
+    const weekdayText = formatter.formatWeekday(date, 'short');
+    const dayOfMonth = splitDate(date).day;
+    // Voice control requires the accessible name to contain the visible text.
     const accessibleName = joinWithCommas(
-      formatter.formatDate(date, { weekday: 'long', month: 'long' }),
+      showsWeekdays
+        ? `${weekdayText} ${dayOfMonth}`
+        : formatter.formatDate(date, { weekday: 'long', month: 'long' }),
       date === today && t('dates.today'),
       ...types.map(type => t(`records.types.${type}`)),
       isPlanned && t('log.plannedDate'),
@@ -79,7 +84,7 @@ export const WeekRow = ({
             color="textSecondary"
             maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           >
-            {formatter.formatWeekday(date, 'short')}
+            {weekdayText}
           </AppText>
         )}
         <AppText
@@ -87,7 +92,7 @@ export const WeekRow = ({
           color={date > today ? 'textSecondary' : 'text'}
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
         >
-          {splitDate(date).day}
+          {dayOfMonth}
         </AppText>
         <View style={styles.marks}>
           {types.map(type => (

@@ -41,7 +41,7 @@ export const LogRow = ({
     : styles.time12Hour;
   return (
     <SwipeToDeleteRow
-      accessibleName={joinWithCommas(title, detail, ...symptomLabels, timeText)}
+      accessibleName={joinWithCommas(timeText, title, detail, ...symptomLabels)}
       onPress={onPress}
       onDelete={onDelete}
       style={[styles.row, !isLargeText && styles.columns]}

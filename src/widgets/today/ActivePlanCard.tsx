@@ -12,6 +12,7 @@ import { joinWithCommas } from '../../shared/text/joinText';
 import { CARD_PADDING, GAP, RADII } from '../../shared/theme/metrics';
 import { createStylesHook } from '../../shared/theme/themeContext';
 import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
 import { FadePressable } from '../../shared/ui/FadePressable';
 import { Icon } from '../../shared/ui/Icon';
 import { ChevronRightIcon } from '../../shared/ui/icons';
@@ -85,22 +86,35 @@ export const ActivePlanCard = (): ReactElement => {
   const formatter = useFormatter();
   const navigation = useRootNavigation();
   const plan = useAppSelector(selectActivePlan);
-  const title = plan?.name ?? t('plan.none');
-  const detail = plan ? describePlan(plan, formatter) : t('today.setUpPlan');
-  const accessibleName = plan
-    ? joinWithCommas(t('plan.title'), title, detail)
-    : joinWithCommas(detail, title);
+  const openEditor = (): void => navigation.navigate('PlanForm');
 
+  if (!plan) {
+    return (
+      <View style={[styles.card, styles.noPlan]}>
+        <AppText weight="semibold" color="onGradient">
+          {t('plan.none')}
+        </AppText>
+        <Button
+          layout="compact"
+          variant="secondary"
+          label={t('today.setUpPlan')}
+          onPress={openEditor}
+        />
+      </View>
+    );
+  }
+
+  const detail = describePlan(plan, formatter);
   return (
     <View style={styles.card}>
       <FadePressable
-        aria-label={accessibleName}
-        onPress={() => navigation.navigate('PlanForm')}
+        aria-label={joinWithCommas(t('plan.title'), plan.name, detail)}
+        onPress={openEditor}
         style={styles.summary}
       >
         <View style={styles.summaryTexts}>
           <AppText weight="semibold" color="onGradient">
-            {title}
+            {plan.name}
           </AppText>
           <AppText variant="label" color="onGradient">
             {detail}
@@ -108,7 +122,7 @@ export const ActivePlanCard = (): ReactElement => {
         </View>
         <Icon source={ChevronRightIcon} color="onGradient" size={20} />
       </FadePressable>
-      {plan && <PlannedDates plan={plan} />}
+      <PlannedDates plan={plan} />
     </View>
   );
 };
@@ -120,6 +134,14 @@ const useStyles = createStylesHook(palette =>
       paddingVertical: 4,
       borderRadius: RADII.control,
       backgroundColor: palette.gradientShade,
+    },
+    noPlan: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: GAP,
+      paddingVertical: CARD_PADDING,
     },
     summary: { flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: GAP },
     summaryTexts: { flex: 1 },
