@@ -119,9 +119,10 @@ module.exports = [
     files: ['test/**/*.js'],
     languageOptions: {
       globals: Object.fromEntries(
-        ['Buffer', 'atob', 'btoa', 'expect', 'getComputedStyle', 'jest', 'setTimeZone'].map(
-          name => [name, 'readonly'],
-        ),
+        ['Buffer', 'afterEach', 'atob', 'beforeEach', 'expect', 'jest', 'setTimeZone'].map(name => [
+          name,
+          'readonly',
+        ]),
       ),
     },
   },

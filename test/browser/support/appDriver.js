@@ -1,12 +1,6 @@
 const fs = require('node:fs/promises');
 const { expect } = require('@playwright/test');
-
-/** Matches an accessible name, alone or followed by a comma and a value. */
-function matchName(name) {
-  return typeof name === 'string'
-    ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`)
-    : name;
-}
+const { matchName } = require('../../support/matchName');
 
 /** Operates the preview through roles and accessible names, as a screen reader does. */
 class AppDriver {
@@ -17,8 +11,8 @@ class AppDriver {
     this.sheet = this.root.getByRole('dialog');
     this.toast = this.root.getByRole('status');
     this.alert = this.root.getByRole('alert');
-    this.doseRows = this.root.getByRole('button', { name: /^[\d.,]+ mg · / });
-    this.bodyRows = this.root.getByRole('button', { name: /, Day$/ });
+    this.doseRows = this.root.getByRole('button', { name: /^\d+:\d\d.* mg · / });
+    this.bodyRows = this.root.getByRole('button', { name: /^Day, / });
     this.files = this.panel.getByRole('list', { name: 'Files' }).getByRole('listitem');
     this.notifications = this.panel
       .getByRole('list', { name: 'Scheduled notifications' })
