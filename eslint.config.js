@@ -116,13 +116,20 @@ module.exports = [
   { files: ['src/device/**'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['src/shared/theme/palette.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {
-    files: ['test/**/*.js'],
+    files: ['{test,bench}/**/*.js'],
     languageOptions: {
       globals: Object.fromEntries(
-        ['Buffer', 'afterEach', 'atob', 'beforeEach', 'expect', 'jest', 'setTimeZone'].map(name => [
-          name,
-          'readonly',
-        ]),
+        [
+          'Buffer',
+          'afterEach',
+          'atob',
+          'beforeEach',
+          'btoa',
+          'expect',
+          'getComputedStyle',
+          'jest',
+          'setTimeZone',
+        ].map(name => [name, 'readonly']),
       ),
     },
   },

@@ -4,12 +4,12 @@ import { defineConfig, type Plugin } from 'vite';
 const EXTENSIONS = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 /** Runs the Babel plugin that Metro runs, which gesture and animation callbacks require. */
-function createWorkletsPlugin(): Plugin {
+function createWorkletsPlugin(filePattern: RegExp): Plugin {
   return {
     name: 'worklets',
     transform: {
       filter: {
-        id: { include: /\.(js|tsx)$/, exclude: /\.vite\// },
+        id: { include: filePattern, exclude: /\.vite\// },
         code: /worklet|react-native-reanimated|react-native-gesture-handler/,
       },
       async handler(code, filename) {
@@ -32,7 +32,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin(/\.(js|tsx)$/)],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
@@ -41,7 +41,7 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         transform: { define },
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin(/\.js$/)],
       },
     },
     build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 4000 },

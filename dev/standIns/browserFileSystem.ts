@@ -1,5 +1,6 @@
 // A file system in IndexedDB that rejects the same calls as iOS.
 import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { createId } from '../../src/features/records/identity';
 import { countBase64Bytes, type FileSystem } from '../../src/features/storage/fileSystem';
 import { createObservable, createStoredObservable } from './observable';
 
@@ -72,7 +73,7 @@ async function appendChunk(path: string, file: FileEntry, base64: string): Promi
   if (isDiskFull.getValue()) {
     throw new Error(`ENOENT: cannot write ${path}`);
   }
-  const key = crypto.randomUUID();
+  const key = createId();
   const entry = {
     chunkKeys: [...file.chunkKeys, key],
     sizeBytes: file.sizeBytes + countBase64Bytes(base64),

@@ -1,12 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { serializeRecords } from '../../src/features/storage/fileFormat';
-import { PdfPageView } from '../../src/widgets/export/PdfPageView';
 import { buildRecords } from '../support/builders';
-import { phone } from './support/nativeFakes';
+import { phone, viewShotModule } from './support/nativeFakes';
 import {
   fillField,
-  flushPendingWork,
   getControl,
   launchApp,
   openSetting,
@@ -128,15 +126,14 @@ test('the next launch deletes a shared file', async () => {
 test('a PDF is assembled from the captured page and shared', async () => {
   await launchApp(RECORDS);
   await startExport('PDF');
-  act(() => {
-    screen.UNSAFE_getByType(PdfPageView).props.onLayout();
-  });
-  await flushPendingWork();
+
   expect(phone.sharedFiles).toMatchObject([{ type: 'application/pdf' }]);
   expect(readSharedFile('latin1')).toMatch(/^%PDF-1\.4[^]*\/Width 1240\/Height 1755[^]*%%EOF\n$/);
 });
 
 test('Arabic on a PDF page is laid out by the platform', async () => {
+  // A capture that never finishes keeps the page mounted.
+  jest.spyOn(viewShotModule, 'captureRef').mockReturnValueOnce(new Promise(() => {}));
   await launchApp(RECORDS);
   await startExport('PDF');
   const spans = screen.UNSAFE_getAllByType('RNSVGTSpan').filter(span => span.props.inlineSize);

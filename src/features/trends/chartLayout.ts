@@ -19,6 +19,7 @@ const MIN_POINT_SPACING = 8;
 const TICK_LENGTH = 6;
 const DOWNSAMPLE_BUCKET_WIDTH = 2;
 const MAX_LARGE_DOT_COUNT = 40;
+const MAX_CROWDED_MARKER_COUNT = 2;
 
 function getPlotWidth({ scaleX }: Axes): number {
   const [left, right] = scaleX.range();
@@ -54,7 +55,8 @@ function dropOverlapping<Item extends DatedPoint>(
 
 function layoutDoseMarkers(doseDays: readonly DatedPoint[], axes: Axes): Shape {
   const [bottom, top] = axes.scaleY.range();
-  const isCrowded = doseDays.length * MIN_MARKER_SPACING > getPlotWidth(axes);
+  const crowdedCount = doseDays.length - dropOverlapping(doseDays, axes, MIN_MARKER_SPACING).length;
+  const isCrowded = crowdedCount > MAX_CROWDED_MARKER_COUNT;
   const end = isCrowded ? bottom + TICK_LENGTH : top;
   return {
     kind: 'path',

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RECORD_TYPES } from '../../features/records/model';
 import { useAppSelector } from '../../features/state/hooks';
 import { selectTimeline, selectToday } from '../../features/state/selectors';
@@ -30,6 +31,7 @@ import { QuickAddButtons } from '../../widgets/records/QuickAddButtons';
 import { RECORD_TYPE_ICONS } from '../../widgets/records/recordIcons';
 import { useLogFilters } from './useLogFilters';
 
+const MIN_HEIGHT_FOR_FIXED_FILTERS = 700;
 const RANGE_PRESETS = ['7d', '30d', '90d', 'all'] as const;
 const TYPE_FILTERS = ['all', ...RECORD_TYPES] as const;
 
@@ -43,8 +45,9 @@ export const LogScreen = ({
   const hasRecords = useAppSelector(state => selectTimeline(state).length > 0);
   const { type, setType, selection, setSelection, range, query, setQuery, calendarDays, listDays } =
     useLogFilters();
-  // With large text the filters would fill the screen, so they scroll with the records.
-  const hasFixedFilters = !useIsLargeText();
+  const frame = useSafeAreaFrame();
+  // Where the filters could fill the screen, they scroll with the records.
+  const hasFixedFilters = !useIsLargeText() && frame.height >= MIN_HEIGHT_FOR_FIXED_FILTERS;
   // Null displays the list instead of the calendar.
   const [calendarDate, setCalendarDate] = useState(params?.date ?? null);
 

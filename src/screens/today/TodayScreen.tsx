@@ -27,7 +27,11 @@ export const TodayScreen = (): ReactElement => {
 
   return (
     <Screen isTab gradient={gradient}>
-      <ScrollView bounces={false} contentContainerStyle={styles.grow}>
+      <ScrollView
+        key={isFirstLaunch ? 'welcome' : 'today'}
+        bounces={false}
+        contentContainerStyle={styles.grow}
+      >
         <View
           style={isFirstLaunch && styles.grow}
           onLayout={event => setHeaderHeight(event.nativeEvent.layout.height || headerHeight)}

@@ -46,6 +46,7 @@ export const Button = ({
       style={[
         styles.button,
         styles[layout],
+        layout === 'row' && variant === 'primary' && styles.primaryInRow,
         background && { backgroundColor: palette[background] },
       ]}
     >
@@ -76,7 +77,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   full: { minHeight: CONTROL_HEIGHT },
-  row: { minHeight: CONTROL_HEIGHT, flexGrow: 1, minWidth: '38%' },
+  row: { minHeight: CONTROL_HEIGHT, flexGrow: 1, minWidth: '34%' },
+  primaryInRow: { flexGrow: 4 },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 16 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

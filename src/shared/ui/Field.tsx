@@ -58,7 +58,7 @@ export const useFieldBoxStyles = createStylesHook(palette =>
     box: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 10,
+      gap: 6,
       minHeight: CONTROL_HEIGHT,
       paddingHorizontal: CARD_PADDING - 2,
       borderRadius: RADII.control,

@@ -57,7 +57,13 @@ const useStyles = createStylesHook(palette =>
     wrappedRow: { flexWrap: 'wrap' },
     texts: { flex: 1 },
     wrappedTexts: { flexGrow: 1, flexShrink: 1 },
-    track: { width: 50, height: 30, borderRadius: 15, backgroundColor: palette.track },
+    track: {
+      marginLeft: 'auto',
+      width: 50,
+      height: 30,
+      borderRadius: 15,
+      backgroundColor: palette.track,
+    },
     trackOn: { backgroundColor: palette.accent },
     thumb: {
       position: 'absolute',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
@@ -21,12 +21,7 @@ function toViewLength(lengthPoints: number): number {
  * Displays the page being captured. The captured view has its full size;
  * only its parent is scaled down, which does not affect the capture.
  */
-export const PdfPageView = ({
-  page,
-  pageIndex,
-  viewRef,
-  onLayout,
-}: DisplayedPage): ReactElement => {
+export const PdfPageView = ({ page, viewRef, onDisplayed }: DisplayedPage): ReactElement => {
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const size = { width: toViewLength(page.width), height: toViewLength(page.height) };
@@ -35,6 +30,12 @@ export const PdfPageView = ({
     (frame.height * PREVIEW_HEIGHT_SHARE) / size.height,
   );
 
+  // Layout is complete when an effect runs, and the native views are mounted by the next frame.
+  useEffect(() => {
+    const frameRequest = requestAnimationFrame(onDisplayed);
+    return () => cancelAnimationFrame(frameRequest);
+  }, [onDisplayed]);
+
   return (
     <View aria-hidden style={styles.container}>
       <View style={[styles.paper, size, { transform: [{ scale }] }]}>
@@ -42,8 +43,6 @@ export const PdfPageView = ({
           <Svg {...size} viewBox={`0 0 ${page.width} ${page.height}`} preserveAspectRatio="none">
             <SvgShapes shapes={page.shapes} palette={LIGHT_PALETTE} />
           </Svg>
-          {/* Remounted per page, because the page itself keeps its size and reports no layout. */}
-          <View key={pageIndex} onLayout={onLayout} style={StyleSheet.absoluteFill} />
         </View>
       </View>
     </View>

@@ -8,7 +8,7 @@ export type DisplayedPage = {
   page: ReportPage;
   pageIndex: number;
   viewRef: RefObject<View | null>;
-  onLayout: () => void;
+  onDisplayed: () => void;
 };
 
 type PageCapture = {
@@ -31,12 +31,12 @@ export function usePageCapture(): PageCapture {
         resolve();
       };
       signal.addEventListener('abort', finishWaiting);
-      // Layout is reported before the native view is mounted, so the capture waits one frame.
+
       setDisplayedPage({
         page,
         pageIndex,
         viewRef,
-        onLayout: () => requestAnimationFrame(finishWaiting),
+        onDisplayed: finishWaiting,
       });
     });
   }

@@ -10,8 +10,10 @@ import { AppText } from '../../shared/ui/AppText';
 import type { IconSource } from '../../shared/ui/Icon';
 import { IconBadge } from '../../shared/ui/IconBadge';
 import { SwipeToDeleteRow } from '../../shared/ui/SwipeToDeleteRow';
-import { useIsLargeText } from '../../shared/ui/useLayoutMetrics';
+import { useContentWidth, useIsLargeText } from '../../shared/ui/useLayoutMetrics';
 import { SymptomTags } from '../records/SymptomTags';
+
+const MIN_WIDTH_FOR_BADGE = 330;
 
 type LogRowProps = {
   timeText: string;
@@ -36,6 +38,7 @@ export const LogRow = ({
 }: LogRowProps): ReactElement => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const hasBadge = useContentWidth() >= MIN_WIDTH_FOR_BADGE && !isLargeText;
   const timeStyle = useAppSelector(selectRegion).uses24HourClock
     ? styles.time24Hour
     : styles.time12Hour;
@@ -58,7 +61,7 @@ export const LogRow = ({
         )}
         <SymptomTags labels={symptomLabels} />
       </View>
-      {!isLargeText && <IconBadge icon={icon} tone={tone} />}
+      {hasBadge && <IconBadge icon={icon} tone={tone} />}
     </SwipeToDeleteRow>
   );
 };

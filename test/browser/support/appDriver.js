@@ -120,6 +120,7 @@ class AppDriver {
   }
 
   async swipeLeft(row) {
+    await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     await this.page.mouse.move(x + width - 30, y + height / 2);
     await this.page.mouse.down();

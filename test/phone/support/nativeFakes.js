@@ -1,35 +1,10 @@
 // Fakes of the native libraries. Each reproduces the behaviour listed in docs/native-libraries.md.
 import { Platform } from 'react-native';
+import { JPEG_BASE64 } from '../../support/builders';
 import { createMemoryFileSystem } from '../../support/memoryFileSystem';
 
 const CANCEL_DELAY_MS = 150;
 const INEXACT_ALARM_TYPES = [0, 1];
-
-// A start-of-image marker and a frame header for 1240 x 1755 pixels with three components.
-const JPEG_BASE64 = Buffer.from('ffd8ffc000110806db04d803012200021101031101ffd9', 'hex').toString(
-  'base64',
-);
-
-/** The state of the simulated phone. */
-export const phone = {};
-
-export function resetPhone() {
-  Object.assign(phone, {
-    files: createMemoryFileSystem(Platform.OS),
-    backupExclusions: new Set(),
-    sharedFiles: [],
-    pickedContent: null,
-    timeZone: 'Europe/Berlin',
-    restartCount: 0,
-    isChannelBlocked: false,
-    allowsExactAlarms: false,
-    channels: new Map(),
-    triggers: new Map(),
-  });
-}
-
-const decodeContent = (base64, encoding) => Buffer.from(base64, 'base64').toString(encoding);
-const encodeContent = (content, encoding) => Buffer.from(content, encoding).toString('base64');
 
 const PICKED_URI = Platform.select({
   ios: 'file:///iCloud/my%20backup.json',
