@@ -127,6 +127,7 @@ module.exports = [
           'btoa',
           'expect',
           'getComputedStyle',
+          'performance',
           'jest',
           'setTimeZone',
         ].map(name => [name, 'readonly']),

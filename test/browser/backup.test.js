@@ -33,6 +33,21 @@ test('a file saved by an editor under another extension restores the same', asyn
   expect(await app.readStoredRecords()).toEqual(VERSION_1_RECORDS);
 });
 
+test('a file whose keys an editor has sorted restores the same', async ({ app }) => {
+  await app.createPlan();
+  await app.logDose();
+  await app.logBody({ fields: { Weight: '88' }, symptoms: { Tired: 1 } });
+  await app.openSetting('Backup & Recovery');
+  const { buffer } = await app.downloadFile('Export a backup file');
+  const sortedKeys = buffer
+    .toString()
+    .match(/\w+(?=":)/g)
+    .sort();
+
+  await app.restoreFile(JSON.stringify(JSON.parse(buffer), sortedKeys));
+  expect(await app.readStoredRecords()).toEqual(JSON.parse(buffer).records);
+});
+
 for (const [cause, content] of [
   ['CSV export', '\ufeffrecord_type,date_time\r\n'],
   ['a PDF', '%PDF-1.4'],

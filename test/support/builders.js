@@ -13,27 +13,6 @@ export const DAY_MS = 86_400_000;
 // A start-of-image marker and a frame header for 1240 x 1755 pixels with three components.
 export const JPEG_BASE64 = '/9j/wAARCAbbBNgDASIAAhEBAxEB/9k=';
 
-/** The state of the simulated phone. */
-export const phone = {};
-
-export function resetPhone() {
-  Object.assign(phone, {
-    files: createMemoryFileSystem(Platform.OS),
-    backupExclusions: new Set(),
-    sharedFiles: [],
-    pickedContent: null,
-    timeZone: 'Europe/Berlin',
-    restartCount: 0,
-    isChannelBlocked: false,
-    allowsExactAlarms: false,
-    channels: new Map(),
-    triggers: new Map(),
-  });
-}
-
-const decodeContent = (base64, encoding) => Buffer.from(base64, 'base64').toString(encoding);
-const encodeContent = (content, encoding) => Buffer.from(content, encoding).toString('base64');
-
 export const METRIC_UNITS = { weightUnit: 'kg', lengthUnit: 'cm' };
 export const IMPERIAL_UNITS = { weightUnit: 'lb', lengthUnit: 'in' };
 

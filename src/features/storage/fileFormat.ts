@@ -92,10 +92,14 @@ export function parseUntrustedFile(fileText: string): ParsedFile {
   if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
     return { error: 'newerVersion' };
   }
-  if (schemaVersion !== SCHEMA_VERSION || checksum !== computeChecksum(toCanonicalJson(payload))) {
+  const records = validateRecords(payload);
+  // `records` has the keys in their written order again, in case an editor sorted them.
+  const matchesChecksum = [payload, records].some(
+    value => computeChecksum(toCanonicalJson(value)) === checksum,
+  );
+  if (schemaVersion !== SCHEMA_VERSION || !matchesChecksum) {
     return { error: 'altered' };
   }
-  const records = validateRecords(payload);
   return records ? { records } : { error: 'invalidRecords' };
 }
 

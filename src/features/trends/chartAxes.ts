@@ -32,6 +32,7 @@ export type Axes = {
 const TARGET_TICK_COUNT = 3;
 const MIN_VALUE_SPAN = 1;
 const DIGIT_WIDTH_EM = 0.62;
+const THREE_LABELS_WIDTH_EM = 17;
 // Longer ranges are labelled with month and year instead of day and month.
 const MAX_DAY_LABEL_SPAN_DAYS = 300;
 
@@ -87,7 +88,8 @@ export function layoutAxes(
     shapes.push(createTextShape(formatLabel(range.start), left, labelBaseline, style));
     shapes.push(createTextShape(formatLabel(range.end), right, labelBaseline, style, 'end'));
   }
-  if (spanDays !== 1) {
+  const fitsThreeLabels = right - left >= THREE_LABELS_WIDTH_EM * fontSize;
+  if (spanDays === 0 || (spanDays > 1 && fitsThreeLabels)) {
     const middle = addDays(range.start, Math.floor(spanDays / 2));
     shapes.push(
       createTextShape(

@@ -6,6 +6,7 @@ import { ListCard } from '../../shared/ui/Card';
 import { FadePressable } from '../../shared/ui/FadePressable';
 import { Icon } from '../../shared/ui/Icon';
 import { ChevronDownIcon, ChevronRightIcon } from '../../shared/ui/icons';
+import { LabelWithDetail } from '../../shared/ui/LabelWithDetail';
 import { LIST_ROW_LAYOUT } from '../../shared/ui/ListRow';
 import { StackHeader } from '../../widgets/layout/headers';
 import { Screen, SCROLL_CONTENT_LAYOUT } from '../../widgets/layout/Screen';
@@ -23,10 +24,7 @@ const LicenseCard = ({ name, license, text }: License): ReactElement => {
         style={styles.row}
       >
         <View style={styles.texts}>
-          <AppText>{name}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {license}
-          </AppText>
+          <LabelWithDetail label={name} detail={license} />
         </View>
         <Icon source={isExpanded ? ChevronDownIcon : ChevronRightIcon} size={20} />
       </FadePressable>

@@ -18,7 +18,7 @@ export function listWeekDates(date: LocalDate, firstWeekday: number): LocalDate[
   return Array.from({ length: 7 }, (_, index) => addDays(start, index));
 }
 
-export function getMonthStart(date: LocalDate): LocalDate {
+function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
 }
 

@@ -56,7 +56,7 @@ export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-export function fromDayNumber(dayNumber: number): LocalDate {
+function fromDayNumber(dayNumber: number): LocalDate {
   return toTimestamp(dayNumber * DAY_MS).slice(0, 10);
 }
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { joinWithCommas } from '../text/joinText';
 import { createStylesHook } from '../theme/themeContext';
-import { AppText } from './AppText';
 import { FadePressable } from './FadePressable';
+import { LabelWithDetail } from './LabelWithDetail';
 import { LIST_ROW_LAYOUT } from './ListRow';
 import { useIsLargeText } from './useLayoutMetrics';
 import { useSlideTransition } from './useSlideTransition';
@@ -37,12 +37,7 @@ export const ToggleRow = ({
     >
       {!isLargeText && leading}
       <View style={isLargeText ? styles.wrappedTexts : styles.texts}>
-        <AppText>{label}</AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
+        <LabelWithDetail label={label} detail={detail} />
       </View>
       <View style={[styles.track, isOn && styles.trackOn]}>
         <Animated.View style={[styles.thumb, isOn && styles.thumbOn, slideTransition]} />

@@ -6,6 +6,27 @@ import { createMemoryFileSystem } from '../../support/memoryFileSystem';
 const CANCEL_DELAY_MS = 150;
 const INEXACT_ALARM_TYPES = [0, 1];
 
+/** The state of the simulated phone. */
+export const phone = {};
+
+export function resetPhone() {
+  Object.assign(phone, {
+    files: createMemoryFileSystem(Platform.OS),
+    backupExclusions: new Set(),
+    sharedFiles: [],
+    pickedContent: null,
+    timeZone: 'Europe/Berlin',
+    restartCount: 0,
+    isChannelBlocked: false,
+    allowsExactAlarms: false,
+    channels: new Map(),
+    triggers: new Map(),
+  });
+}
+
+const decodeContent = (base64, encoding) => Buffer.from(base64, 'base64').toString(encoding);
+const encodeContent = (content, encoding) => Buffer.from(content, encoding).toString('base64');
+
 const PICKED_URI = Platform.select({
   ios: 'file:///iCloud/my%20backup.json',
   android: 'content://downloads/document%3A7',

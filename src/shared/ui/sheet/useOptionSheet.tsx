@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinWithCommas } from '../../text/joinText';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FadePressable } from '../FadePressable';
 import { Icon } from '../Icon';
 import { CheckIcon } from '../icons';
+import { LabelWithDetail } from '../LabelWithDetail';
 import { LIST_ROW_LAYOUT } from '../ListRow';
 import type { Option } from '../option';
 import { useOpenSheet } from './SheetHost';
@@ -37,12 +37,7 @@ export function useOptionSheet(): ChooseOption {
             >
               {icon && <Icon source={icon} />}
               <View style={styles.texts}>
-                <AppText>{label}</AppText>
-                {detail !== undefined && (
-                  <AppText variant="caption" color="textSecondary">
-                    {detail}
-                  </AppText>
-                )}
+                <LabelWithDetail label={label} detail={detail} />
               </View>
               {value === selectedValue && <Icon source={CheckIcon} color="accent" />}
             </FadePressable>
