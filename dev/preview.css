@@ -36,6 +36,11 @@ html {
 #app * {
   scrollbar-width: none;
 }
+/* As on a phone, a covered screen keeps its layout. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #root {
   display: flex;
   height: 100%;
@@ -110,7 +115,7 @@ html {
     align-content: start;
     box-sizing: border-box;
     width: 420px;
-    max-height: 844px;
+    height: 844px;
     padding: 20px;
     overflow: auto;
     border-radius: 28px;

@@ -5,8 +5,15 @@ test('"Dose logged" gives the day and time of the dose itself', async ({ app }) 
     plans: [{ intervalDays: 1 }],
     doses: [{ takenAt: '2027-01-06T21:30:00.000Z' }],
   });
-  await expect(app.getText('Previous planned date: today, 09:00')).toBeVisible();
+
   await expect(app.getText('Dose logged')).toHaveText('Dose logged Wed 6 Jan, 22:30');
+});
+
+test('after its time has passed, the card still says that today is a planned day', async ({
+  app,
+}) => {
+  await seedRecords(app, { plans: [{ intervalDays: 3 }] });
+  await expect(app.root).toContainText(/Previous planned date\s*Thu 7 Jan, 09:00\s*today/);
 });
 
 test('an unmarked planned date has no label', async ({ app }) => {

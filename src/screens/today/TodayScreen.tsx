@@ -34,7 +34,7 @@ export const TodayScreen = (): ReactElement => {
       >
         <View
           style={isFirstLaunch && styles.grow}
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height || headerHeight)}
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
         >
           {isFirstLaunch ? <WelcomeHeader /> : <TodayHeader />}
         </View>
