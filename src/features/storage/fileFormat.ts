@@ -1,6 +1,6 @@
-import CRC32 from 'crc-32';
 import { SCHEMA_VERSION, type Records } from '../records/model';
 import { validateRecords } from '../records/validateRecords';
+import { computeChecksum } from './checksum';
 
 export type FileError =
   | 'unreadable'
@@ -27,11 +27,6 @@ function escapeCodeUnit(codeUnit: string): string {
 // ASCII-only output passes through btoa and atob, which avoids UTF-8 coding in JavaScript.
 function toCanonicalJson(value: unknown): string {
   return JSON.stringify(value).replace(NON_ASCII, escapeCodeUnit);
-}
-
-function computeChecksum(canonicalJson: string): string {
-  const [unsigned] = Uint32Array.of(CRC32.buf(new TextEncoder().encode(canonicalJson)));
-  return unsigned.toString(16).padStart(8, '0');
 }
 
 function buildHeader(checksum: string): string {
