@@ -1,6 +1,6 @@
 const axe = require('axe-core');
 const { expect, test } = require('./support/fixtures');
-const { visitEmptyScreens, ...sampleTours } = require('./support/screenTour');
+const { visitEmptyScreens, ...sampleVisitors } = require('./support/screenVisitors');
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROL_SELECTOR = 'button, input, textarea, [role=radio], [role=switch], [role=tab]';
@@ -42,7 +42,7 @@ for (const colorScheme of ['light', 'dark']) {
 
     test('visitEmptyScreens', ({ app }) => visitEmptyScreens(app, createAudit(app)));
 
-    for (const [name, visitScreens] of Object.entries(sampleTours)) {
+    for (const [name, visitScreens] of Object.entries(sampleVisitors)) {
       test(name, async ({ app }) => {
         await app.loadSample(2);
         await visitScreens(app, createAudit(app));

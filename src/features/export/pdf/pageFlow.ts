@@ -14,7 +14,7 @@ export type Block = {
 export type PlacedBlock = { block: Block; top: number };
 
 /** Stacks `blocks` into one block, so that they stay on the same page. */
-export function keepTogether(blocks: Block[]): Block {
+export function mergeBlocks(blocks: Block[]): Block {
   const offsets: number[] = [];
   let height = -blocks[0].marginTop;
   for (const block of blocks) {

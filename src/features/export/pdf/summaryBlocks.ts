@@ -10,7 +10,7 @@ import {
   listDoseDays,
   type SeriesPoint,
 } from '../../trends/series';
-import { keepTogether, type Block } from './pageFlow';
+import { mergeBlocks, type Block } from './pageFlow';
 import { getMeasurementTitle } from './recordTables';
 import type { ReportInput } from './reportInput';
 import { createTableBlocks, type Table } from './tableBlocks';
@@ -99,7 +99,7 @@ export function createSummaryBlocks(input: ReportInput, area: Frame): Block[] {
   const disclaimer = `${hasDoseMarkers ? `${t('report.doseMarkers')} ` : ''}${t('report.disclaimer')}`;
 
   return [
-    ...(trendBlocks.length > 0 ? [keepTogether(trendBlocks)] : []),
+    ...(trendBlocks.length > 0 ? [mergeBlocks(trendBlocks)] : []),
     ...createTableBlocks(buildSymptomCountTable(input), area),
     createTextBlock(disclaimer, TEXT_STYLES.note, BLOCK_MARGIN, area),
   ];

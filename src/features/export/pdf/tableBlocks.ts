@@ -7,7 +7,7 @@ import {
   type Shape,
   type TextStyle,
 } from '../../../shared/drawing/shapes';
-import { keepTogether, type Block } from './pageFlow';
+import { mergeBlocks, type Block } from './pageFlow';
 import { createHeadingBlock, LINE_HEIGHT_EM, TEXT_STYLES } from './textBlocks';
 import { wrapText, wrapTextCompactly } from './wrapText';
 
@@ -125,7 +125,7 @@ export function createTableBlocks(table: Table, area: Frame): Block[] {
   }
   const columns = layoutColumns(table.columns, area);
   const header = createHeaderBlock(table, columns, area);
-  const continuation = keepTogether([
+  const continuation = mergeBlocks([
     createHeadingBlock(t('report.continued', { title: table.title }), area),
     header,
   ]);
@@ -147,6 +147,6 @@ export function createTableBlocks(table: Table, area: Frame): Block[] {
       },
     };
   });
-  blocks[0] = keepTogether([createHeadingBlock(table.title, area), header, blocks[0]]);
+  blocks[0] = mergeBlocks([createHeadingBlock(table.title, area), header, blocks[0]]);
   return blocks;
 }
