@@ -3,7 +3,7 @@ import { measureText } from './textMetrics';
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const CONTROL_CHARACTER = /[\p{Cc}\u2028\u2029]/u;
-// Approximates a grapheme cluster, since Hermes has no Intl.Segmenter: a flag, or a base
+// Approximates a grapheme cluster, which Hermes has no API for: a flag, or a base
 // character with its combining marks, skin tones and zero-width-joined successors.
 const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d[^])*/gu;
 const WORD_WITH_SPACES = /[^ ]+ */g;
