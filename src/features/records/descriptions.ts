@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { Formatter } from '../../shared/region/formatter';
 import { joinWithDots } from '../../shared/text/joinText';
 import { getDisplayUnit, toDisplayValue, type Measurement } from './measurements';
-import type { BodyDay, DisplayUnits, Plan, Symptom } from './model';
+import type { BodyDay, DisplayUnits, Dose, Plan, Symptom } from './model';
 
 export function describeAmount(amountMg: number, formatter: Formatter): string {
   return `${formatter.formatNumber(amountMg)} ${t('records.units.mg')}`;
@@ -39,4 +39,18 @@ export function describeMeasurements(
 /** As in "Nausea 2/5". */
 export function describeSymptom(symptom: Symptom): string {
   return `${symptom.name} ${t('records.severity', { severity: symptom.severity })}`;
+}
+
+/** The measurements of a day or, without any, "Symptoms". */
+export function describeBodyDay(
+  bodyDay: BodyDay,
+  units: DisplayUnits,
+  formatter: Formatter,
+): string {
+  return describeMeasurements(bodyDay, units, formatter) || t('body.symptoms');
+}
+
+/** As in "2.5 mg · Injection". */
+export function describeDose(dose: Dose, formatter: Formatter): string {
+  return joinWithDots(describeAmount(dose.amountMg, formatter), t(`records.routes.${dose.route}`));
 }

@@ -43,7 +43,7 @@ export const BodyFormScreen = ({
   const { savedEntry } = draft;
 
   const hasTypedValues = hasChangedValues(draft, initialDraft);
-  const { submitChange, submitDeletion, confirmDiscard } = useFormActions(
+  const { submitChange, confirmAndSubmit, confirmDiscard } = useFormActions(
     hasTypedValues || isMovingEntry(draft),
   );
   const { input, errors, blocker } = validateBodyDraft(draft, context);
@@ -72,7 +72,7 @@ export const BodyFormScreen = ({
   };
 
   const deleteEntry =
-    savedEntry && (() => submitDeletion(createBodyDeletion(savedEntry, units, formatter)));
+    savedEntry && (() => confirmAndSubmit(createBodyDeletion(savedEntry, units, formatter)));
 
   const saveDraft = (onSaved?: () => void): void => {
     if (input && isEmptyBodyDay(input)) {

@@ -56,7 +56,7 @@ export const DoseFormScreen = ({
 
   const draft = { ...initialDraft, ...planDefaults, ...edits };
   const hasChanges = !shallowEqual(draft, initialDraft);
-  const { submitChange, submitDeletion } = useFormActions(hasChanges);
+  const { submitChange, confirmAndSubmit } = useFormActions(hasChanges);
   const {
     input,
     errors,
@@ -96,7 +96,7 @@ export const DoseFormScreen = ({
       isSaveDisabled={blocker !== undefined}
       onSave={() => saveDraft()}
       onSaveAndAddAnother={savedDose ? undefined : () => saveDraft(startNextDose)}
-      onDelete={savedDose && (() => submitDeletion(createDoseDeletion(savedDose, formatter)))}
+      onDelete={savedDose && (() => confirmAndSubmit(createDoseDeletion(savedDose, formatter)))}
     />
   );
 

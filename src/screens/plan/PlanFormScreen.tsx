@@ -19,7 +19,6 @@ import { FieldRow } from '../../shared/ui/Field';
 import { ArchiveIcon, CirclePauseIcon } from '../../shared/ui/icons';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Notice } from '../../shared/ui/Notice';
-import { useConfirmation } from '../../shared/ui/sheet/useConfirmation';
 import { TextField } from '../../shared/ui/TextField';
 import { DATE_TIME_MIN_WIDTHS, DateField, TimeField } from '../../widgets/forms/dateTimeFields';
 import { EntryButtons } from '../../widgets/forms/EntryButtons';
@@ -31,7 +30,6 @@ import { PlannedDatesPreview } from '../../widgets/plan/PlannedDatesPreview';
 
 export const PlanFormScreen = ({ navigation }: RootScreenProps<'PlanForm'>): ReactElement => {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
   const context = useAppSelector(selectDisplayContext);
   const archivedPlanCount = useAppSelector(selectArchivedPlans).length;
   // Captured at mount, so that the form does not change while it closes after a save.
@@ -40,7 +38,7 @@ export const PlanFormScreen = ({ navigation }: RootScreenProps<'PlanForm'>): Rea
   const [draft, setDraft] = useState(initialDraft);
 
   const hasChanges = !shallowEqual(draft, initialDraft);
-  const { submitChange, confirmDiscard } = useFormActions(hasChanges, () =>
+  const { submitChange, confirmAndSubmit, confirmDiscard } = useFormActions(hasChanges, () =>
     navigation.popTo('Tabs', { screen: 'Today' }),
   );
   const { input, errors, blocker: validationBlocker } = validatePlanDraft(draft, context);
@@ -60,18 +58,16 @@ export const PlanFormScreen = ({ navigation }: RootScreenProps<'PlanForm'>): Rea
     }
   };
 
-  const deactivatePlan = async (): Promise<void> => {
-    const confirmation = {
-      title: t('plan.deactivateTitle'),
-      message: t('plan.deactivateMessage'),
-      confirmLabel: t('plan.deactivate'),
-    };
-    if (await requestConfirmation(confirmation)) {
-      await submitChange((records, now) => setActivePlan(records, null, now), {
-        successMessage: t('plan.deactivated'),
-      });
-    }
-  };
+  const deactivatePlan = (): Promise<void> =>
+    confirmAndSubmit({
+      confirmation: {
+        title: t('plan.deactivateTitle'),
+        message: t('plan.deactivateMessage'),
+        confirmLabel: t('plan.deactivate'),
+      },
+      change: (records, now) => setActivePlan(records, null, now),
+      options: { successMessage: t('plan.deactivated') },
+    });
 
   // Activating an earlier plan closes this form, so its changes are settled first.
   const openEarlierPlans = async (): Promise<void> => {

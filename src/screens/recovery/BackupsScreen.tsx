@@ -21,10 +21,12 @@ import { Screen, ScrollContent } from '../../widgets/layout/Screen';
 export const BackupsScreen = (): ReactElement => {
   const { t } = useTranslation();
   const isDataFileReadable = useAppSelector(selectLoadStatus) === 'ready';
-  const { status, backups, reloadBackups } = useBackups();
+
   const { restoreFromFile, restoreBackup } = useRestoreActions();
   // The copy of the latest save equals a readable data file, so it is listed only for recovery.
-  const listedBackups = isDataFileReadable ? backups.filter(isRetainedBackup) : backups;
+  const { status, backups, reloadBackups } = useBackups(
+    isDataFileReadable ? isRetainedBackup : undefined,
+  );
 
   return (
     <Screen header={<StackHeader title={t('backup.title')} />}>
@@ -45,16 +47,16 @@ export const BackupsScreen = (): ReactElement => {
             <Button variant="plain" label={t('common.tryAgain')} onPress={reloadBackups} />
           </Notice>
         )}
-        {status === 'loaded' && listedBackups.length === 0 && (
+        {status === 'loaded' && backups.length === 0 && (
           <Card>
             <AppText color="textSecondary" isCentered>
               {t('backup.none')}
             </AppText>
           </Card>
         )}
-        {listedBackups.length > 0 && (
+        {backups.length > 0 && (
           <ListCard>
-            {listedBackups.map(backup => (
+            {backups.map(backup => (
               <BackupRow
                 key={backup.fileName}
                 backup={backup}

@@ -15,9 +15,7 @@ export const NewerVersionScreen = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   // One save writes both files. If the copy is readable, the version number itself is corrupt.
-  const isLatestCopyReadable = useBackups().backups.some(
-    backup => isLatestCopy(backup) && backup.counts,
-  );
+  const isLatestCopyReadable = useBackups(isLatestCopy).backups.some(backup => backup.counts);
   const buttons = (
     <>
       <Button label={t('common.tryAgain')} onPress={() => dispatch(retryLoad())} />

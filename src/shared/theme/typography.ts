@@ -21,5 +21,5 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The text scale limit in grids with a fixed column count: tabs, calendars and chart axes. */
-export const GRID_MAX_FONT_SCALE = 1.4;
+/** The scale limit of text that cannot scroll or reflow: headers, tabs, calendars and charts. */
+export const FIXED_LAYOUT_MAX_FONT_SCALE = 1.4;

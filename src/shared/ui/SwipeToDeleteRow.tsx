@@ -12,7 +12,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeContext';
-import { GRID_MAX_FONT_SCALE } from '../theme/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { FadePressable } from './FadePressable';
 import { Icon } from './Icon';
@@ -96,7 +96,11 @@ export const SwipeToDeleteRow = ({
           style={styles.action}
         >
           <Icon source={TrashIcon} color="onFill" />
-          <AppText variant="caption" color="onFill" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="onFill"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          >
             {t('common.delete')}
           </AppText>
         </FadePressable>

@@ -10,8 +10,13 @@ export type CheckedBackup = BackupFile & { counts: CountTexts | undefined };
 
 type BackupsState = { status: 'loading' | 'loaded' | 'failed'; backups: CheckedBackup[] };
 
-/** Lists and checks every backup, newest first, and again after each change of the records. */
-export function useBackups(): BackupsState & { reloadBackups: () => void } {
+/**
+ * Lists and checks the backups, newest first, and again after each change of the records.
+ * Only those that `isIncluded` accepts are read; it must keep its identity between renders.
+ */
+export function useBackups(
+  isIncluded?: (backup: BackupFile) => boolean,
+): BackupsState & { reloadBackups: () => void } {
   const dispatch = useAppDispatch();
   const currentRecords = useAppSelector(selectRecords);
   const [reloadCount, setReloadCount] = useState(0);
@@ -22,7 +27,8 @@ export function useBackups(): BackupsState & { reloadBackups: () => void } {
 
     async function checkBackups(): Promise<void> {
       const backups: CheckedBackup[] = [];
-      for (const file of await dispatch(listBackups())) {
+      const files = await dispatch(listBackups());
+      for (const file of isIncluded ? files.filter(isIncluded) : files) {
         const { records } = await dispatch(readBackup(file));
         if (!isCurrent) {
           return;
@@ -36,7 +42,7 @@ export function useBackups(): BackupsState & { reloadBackups: () => void } {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, currentRecords, reloadCount]);
+  }, [dispatch, isIncluded, currentRecords, reloadCount]);
 
   return { ...state, reloadBackups: () => setReloadCount(reloadCount + 1) };
 }

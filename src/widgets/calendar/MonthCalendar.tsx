@@ -11,7 +11,7 @@ import { clampDate } from '../../shared/dates/dateRange';
 import type { LocalDate } from '../../shared/dates/localDate';
 import { GAP, MIN_TARGET_SIZE } from '../../shared/theme/metrics';
 import { createStylesHook } from '../../shared/theme/themeContext';
-import { GRID_MAX_FONT_SCALE } from '../../shared/theme/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { FadePressable } from '../../shared/ui/FadePressable';
@@ -71,7 +71,7 @@ export const MonthCalendar = ({
             variant="caption"
             color="textSecondary"
             isCentered
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             style={styles.weekday}
           >
             {formatter.formatWeekday(date, 'narrow')}

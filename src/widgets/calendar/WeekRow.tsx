@@ -11,7 +11,7 @@ import { splitDate, type LocalDate } from '../../shared/dates/localDate';
 import { joinWithCommas } from '../../shared/text/joinText';
 import { MIN_TARGET_SIZE, RADII } from '../../shared/theme/metrics';
 import { createStylesHook } from '../../shared/theme/themeContext';
-import { GRID_MAX_FONT_SCALE } from '../../shared/theme/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { FadePressable } from '../../shared/ui/FadePressable';
 import { useContentWidth } from '../../shared/ui/useLayoutMetrics';
@@ -82,7 +82,7 @@ export const WeekRow = ({
           <AppText
             variant="caption"
             color="textSecondary"
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
           >
             {weekdayText}
           </AppText>
@@ -90,7 +90,7 @@ export const WeekRow = ({
         <AppText
           weight={date === today ? 'bold' : 'medium'}
           color={date > today ? 'textSecondary' : 'text'}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         >
           {dayOfMonth}
         </AppText>

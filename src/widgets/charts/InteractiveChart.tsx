@@ -15,7 +15,7 @@ import type { DateRange } from '../../shared/dates/dateRange';
 import type { Point } from '../../shared/drawing/shapes';
 import { CARD_PADDING } from '../../shared/theme/metrics';
 import { createStylesHook, usePalette } from '../../shared/theme/themeContext';
-import { GRID_MAX_FONT_SCALE } from '../../shared/theme/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { SvgShapes } from '../../shared/ui/SvgShapes';
 import { useContentWidth } from '../../shared/ui/useLayoutMetrics';
@@ -40,7 +40,7 @@ const Tooltip = ({ text, position: { x, y }, chartWidth }: TooltipProps): ReactE
           weight="medium"
           color="onFill"
           isCentered
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         >
           {text}
         </AppText>
@@ -71,7 +71,8 @@ export const InteractiveChart = ({
   const palette = usePalette();
   const formatter = useFormatter();
   const width = useContentWidth() - 2 * CARD_PADDING;
-  const fontSize = AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, GRID_MAX_FONT_SCALE);
+  const fontSize =
+    AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, FIXED_LAYOUT_MAX_FONT_SCALE);
   const chart = useMemo(
     () =>
       layoutChart(points, {

@@ -9,7 +9,7 @@ import {
 } from '../../features/state/thunks/commitThunks';
 import { useConfirmation } from '../../shared/ui/sheet/useConfirmation';
 import { useRootNavigation } from '../navigation/routes';
-import type { Deletion } from '../records/recordDeletion';
+import type { ConfirmableChange } from '../records/recordDeletion';
 
 type FormActions = {
   /** Commits a change. On success it calls `onSaved` or, without one, closes the form. */
@@ -18,8 +18,8 @@ type FormActions = {
     options: CommitOptions,
     onSaved?: () => void,
   ) => Promise<void>;
-  /** Asks for confirmation, then commits the deletion and closes the form. */
-  submitDeletion: (deletion: Deletion) => Promise<void>;
+  /** Asks for confirmation, then commits the change and closes the form. */
+  confirmAndSubmit: (confirmable: ConfirmableChange) => Promise<void>;
   /** Resolves to whether the user agrees to lose the unsaved changes. */
   confirmDiscard: (message?: string) => Promise<boolean>;
 };
@@ -58,7 +58,11 @@ export function useFormActions(hasUnsavedChanges: boolean, closeForm?: () => voi
     setOutcome({ shouldClose: isSaved && !onSaved });
   }
 
-  async function submitDeletion({ confirmation, change, options }: Deletion): Promise<void> {
+  async function confirmAndSubmit({
+    confirmation,
+    change,
+    options,
+  }: ConfirmableChange): Promise<void> {
     if (await requestConfirmation(confirmation)) {
       await submitChange(change, options);
     }
@@ -87,5 +91,5 @@ export function useFormActions(hasUnsavedChanges: boolean, closeForm?: () => voi
     }
   }, [outcome]);
 
-  return { submitChange, submitDeletion, confirmDiscard };
+  return { submitChange, confirmAndSubmit, confirmDiscard };
 }

@@ -2,13 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN } from '../../shared/theme/metrics';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ChevronLeftIcon, CloseIcon } from '../../shared/ui/icons';
 import { useRootNavigation } from '../navigation/routes';
-
-// Headers do not scroll, so their text scale is limited to leave room for the content.
-const MAX_FONT_SCALE = 1.4;
 
 type TabHeaderProps = { title: string; children?: ReactNode };
 
@@ -18,7 +16,7 @@ export const TabHeader = ({ title, children }: TabHeaderProps): ReactElement => 
     <AppText
       role="heading"
       variant="title"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
       style={styles.title}
     >
       {title}
@@ -42,7 +40,7 @@ export const StackHeader = ({ title, isModal }: StackHeaderProps): ReactElement 
       <AppText
         role="heading"
         variant="heading"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         style={styles.title}
       >
         {title}

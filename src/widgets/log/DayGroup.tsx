@@ -2,11 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  describeAmount,
-  describeMeasurements,
+  describeDose,
+  describeBodyDay,
   describeSymptom,
 } from '../../features/records/descriptions';
-import { hasMeasurement } from '../../features/records/measurements';
 import type { BodyDay, Dose } from '../../features/records/model';
 import type { TimelineDay } from '../../features/records/timeline';
 import { useAppSelector } from '../../features/state/hooks';
@@ -18,7 +17,7 @@ import { createStylesHook } from '../../shared/theme/themeContext';
 import { AppText } from '../../shared/ui/AppText';
 import { useRootNavigation } from '../navigation/routes';
 import { createBodyDeletion, createDoseDeletion } from '../records/recordDeletion';
-import { RECORD_TYPE_ICONS, ROUTE_ICONS } from '../records/recordIcons';
+import { getBodyDayBadge, ROUTE_ICONS } from '../records/recordIcons';
 import { useConfirmedDeletion } from '../records/useConfirmedDeletion';
 import { LogRow } from './LogRow';
 
@@ -35,10 +34,7 @@ export const DayGroup = memo(({ day }: { day: TimelineDay }): ReactElement => {
     <LogRow
       key={dose.id}
       timeText={formatter.formatTime(toLocalTime(dose.takenAt))}
-      title={joinWithDots(
-        describeAmount(dose.amountMg, formatter),
-        t(`records.routes.${dose.route}`),
-      )}
+      title={describeDose(dose, formatter)}
       detail={joinWithDots(
         dose.site && t(`records.sites.${dose.site}`),
         dose.notes.replace(/\s+/g, ' ').trim(),
@@ -51,16 +47,14 @@ export const DayGroup = memo(({ day }: { day: TimelineDay }): ReactElement => {
   );
 
   const renderBodyDay = (bodyDay: BodyDay): ReactElement => {
-    const type = hasMeasurement(bodyDay) ? 'body' : 'symptom';
     const isWeightOnly = bodyDay.waistCm === null && symptoms.length === 0;
     return (
       <LogRow
         timeText={t('log.wholeDay')}
-        title={describeMeasurements(bodyDay, units, formatter) || t('body.symptoms')}
+        title={describeBodyDay(bodyDay, units, formatter)}
         detail={isWeightOnly ? t('records.measurements.weightKg') : ''}
         symptomLabels={symptoms.map(describeSymptom)}
-        icon={RECORD_TYPE_ICONS[type]}
-        tone={type}
+        {...getBodyDayBadge(bodyDay)}
         onPress={() => navigation.navigate('BodyForm', { date, isEditing: true })}
         onDelete={() =>
           confirmDeletion(createBodyDeletion({ bodyDay, symptoms }, units, formatter))

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN } from '../../shared/theme/metrics';
 import { createStylesHook } from '../../shared/theme/themeContext';
-import { GRID_MAX_FONT_SCALE } from '../../shared/theme/typography';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { FadePressable } from '../../shared/ui/FadePressable';
 import { Icon } from '../../shared/ui/Icon';
@@ -47,7 +47,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
                 variant="tab"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={color}
-                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
               >
                 {t(labelKey)}
               </AppText>

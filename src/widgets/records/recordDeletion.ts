@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { deleteBodyDay, type BodyEntry } from '../../features/records/bodyDays';
 import {
-  describeAmount,
+  describeDose,
   describeMeasurements,
   describeSymptom,
 } from '../../features/records/descriptions';
@@ -12,13 +12,17 @@ import type { Formatter } from '../../shared/region/formatter';
 import { joinWithDots } from '../../shared/text/joinText';
 import type { Confirmation } from '../../shared/ui/sheet/useConfirmation';
 
-/** The question to ask before a deletion, and the change to commit if it is confirmed. */
-export type Deletion = { confirmation: Confirmation; change: RecordChange; options: CommitOptions };
+/** A question, and the change to commit if it is confirmed. */
+export type ConfirmableChange = {
+  confirmation: Confirmation;
+  change: RecordChange;
+  options: CommitOptions;
+};
 
 export function createDeletion(
   texts: { title: string; message: string; successMessage: string },
   change: RecordChange,
-): Deletion {
+): ConfirmableChange {
   const { title, message, successMessage } = texts;
   return {
     confirmation: { title, message, confirmLabel: t('common.delete'), isDestructive: true },
@@ -27,10 +31,9 @@ export function createDeletion(
   };
 }
 
-export function createDoseDeletion(dose: Dose, formatter: Formatter): Deletion {
+export function createDoseDeletion(dose: Dose, formatter: Formatter): ConfirmableChange {
   const message = joinWithDots(
-    describeAmount(dose.amountMg, formatter),
-    t(`records.routes.${dose.route}`),
+    describeDose(dose, formatter),
     formatter.formatDateTime(dose.takenAt),
   );
   return createDeletion(
@@ -43,7 +46,7 @@ export function createBodyDeletion(
   { bodyDay, symptoms }: BodyEntry,
   units: DisplayUnits,
   formatter: Formatter,
-): Deletion {
+): ConfirmableChange {
   const contents = joinWithDots(
     describeMeasurements(bodyDay, units, formatter),
     ...symptoms.map(describeSymptom),

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   describeAmount,
-  describeMeasurements,
+  describeBodyDay,
   describeSymptom,
 } from '../../features/records/descriptions';
-import { hasMeasurement } from '../../features/records/measurements';
 import { useAppSelector } from '../../features/state/hooks';
 import { selectDisplayContext, selectDoses, selectTimeline } from '../../features/state/selectors';
 import { findByDate } from '../../shared/dates/dateRange';
@@ -22,7 +21,7 @@ import { MessagePanel } from '../../shared/ui/MessagePanel';
 import { SCROLL_CONTENT_LAYOUT } from '../layout/Screen';
 import { useRootNavigation } from '../navigation/routes';
 import { QuickAddButtons } from '../records/QuickAddButtons';
-import { RECORD_TYPE_ICONS, ROUTE_ICONS } from '../records/recordIcons';
+import { getBodyDayBadge, ROUTE_ICONS } from '../records/recordIcons';
 import { SymptomTags } from '../records/SymptomTags';
 
 const EntryCard = ({
@@ -44,7 +43,6 @@ export const LatestEntries = (): ReactElement => {
   const { formatter, units, today } = useAppSelector(selectDisplayContext);
   const lastDose = useAppSelector(selectDoses).at(-1);
   const day = findByDate(useAppSelector(selectTimeline), today);
-  const bodyType = day?.bodyDay && hasMeasurement(day.bodyDay) ? 'body' : 'symptom';
 
   return (
     <View style={styles.page}>
@@ -70,10 +68,9 @@ export const LatestEntries = (): ReactElement => {
         )}
         {day?.bodyDay && (
           <EntryCard
-            icon={RECORD_TYPE_ICONS[bodyType]}
-            tone={bodyType}
+            {...getBodyDayBadge(day.bodyDay)}
             overline={t('today.bodyEntry')}
-            title={describeMeasurements(day.bodyDay, units, formatter) || t('body.symptoms')}
+            title={describeBodyDay(day.bodyDay, units, formatter)}
             onPress={() => navigation.navigate('BodyForm', { date: today, isEditing: true })}
           >
             <SymptomTags labels={day.symptoms.map(describeSymptom)} />

@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../features/state/hooks';
 import { acceptDisclaimer } from '../../features/state/slices/recordsSlice';
 import { CARD_PADDING, CONTENT_COLUMN, GAP, RADII } from '../../shared/theme/metrics';
 import { createStylesHook } from '../../shared/theme/themeContext';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { IconLabel } from '../../shared/ui/IconLabel';
@@ -30,7 +31,12 @@ export const WelcomeHeader = (): ReactElement => {
   return (
     <View style={styles.header}>
       <Logo size={84} />
-      <AppText role="heading" variant="display" color="onGradient" maxFontSizeMultiplier={1.4}>
+      <AppText
+        role="heading"
+        variant="display"
+        color="onGradient"
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+      >
         {t('common.appName')}
       </AppText>
       <IconLabel
