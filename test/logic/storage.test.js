@@ -149,6 +149,19 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]);
   });
 
+  test('a save quarantines a data file that was damaged while the app was running', async () => {
+    await saveVersion(1);
+    const damagedContent = String(files.getContent(DATA_FILE)).replace('2.5', '3.5');
+    files.setContent(DATA_FILE, damagedContent);
+    await saveVersion(2);
+    expect(String(files.getContent('/documents/daynotch/damaged-1.json'))).toBe(damagedContent);
+  });
+
+  test('a save quarantines nothing if the data file is intact', async () => {
+    await saveDailyVersions(2);
+    expect(files.listFilePaths().filter(path => !path.includes('/backups/'))).toEqual([DATA_FILE]);
+  });
+
   test('recovering from an older backup keeps the latest save as a backup', async () => {
     await saveVersion(1);
     await saveVersion(2);

@@ -98,12 +98,19 @@ export function parseUntrustedFile(fileText: string): ParsedFile {
   return records ? { records } : { error: 'invalidRecords' };
 }
 
+function getPayload(text: string): string {
+  return text.slice(HEADER_LENGTH, -1);
+}
+
+/** True if `text` is exactly what `serializeRecords` wrote. It does not parse the records. */
+export function isIntactFile(text: string): boolean {
+  return text.endsWith('}') && text.startsWith(buildHeader(computeChecksum(getPayload(text))));
+}
+
 /**
  * Parses a file that this app wrote. If its bytes match the checksum, its records were
  * validated on entry and are not validated again.
  */
 export function parseOwnFile(text: string): ParsedFile {
-  const payload = text.slice(HEADER_LENGTH, -1);
-  const isIntact = text.endsWith('}') && text.startsWith(buildHeader(computeChecksum(payload)));
-  return isIntact ? { records: JSON.parse(payload) } : parseUntrustedFile(text);
+  return isIntactFile(text) ? { records: JSON.parse(getPayload(text)) } : parseUntrustedFile(text);
 }

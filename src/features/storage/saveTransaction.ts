@@ -1,5 +1,6 @@
 import { ignoreRejection } from '../../shared/async/ignoreRejection';
 import { allocateBackupPath, deleteOtherLatestCopies } from './backupFiles';
+import { isIntactFile } from './fileFormat';
 import {
   assertFileSize,
   countBase64Bytes,
@@ -36,6 +37,20 @@ async function repairDataFile(files: FileSystem, sourcePath: string): Promise<vo
   await files.moveFile(sourcePath, dataFile);
 }
 
+/** Deletes the replaced data file, or quarantines it if it was damaged after it had been loaded. */
+async function discardPreviousFile(files: FileSystem): Promise<void> {
+  const { previousFile } = getStoragePaths(files);
+  if (!(await pathExists(files, previousFile))) {
+    return;
+  }
+  const base64 = await files.readBase64(previousFile).catch(() => null);
+  if (base64 !== null && isIntactFile(atob(base64))) {
+    await ensureDeleted(files, previousFile);
+  } else {
+    await quarantineFile(files, previousFile);
+  }
+}
+
 /** Brings storage back to a consistent state after a save that stopped at any step. */
 export async function recoverInterruptedSave(files: FileSystem, now: number): Promise<void> {
   const { dataFile, pendingFile, previousFile } = getStoragePaths(files);
@@ -50,7 +65,7 @@ export async function recoverInterruptedSave(files: FileSystem, now: number): Pr
   if (await isCompleteFile(files, dataFile)) {
     // The interrupted save's copy may be partial, or hold a change that was rolled back.
     await ignoreRejection(replaceLatestCopy(files, now));
-    await ensureDeleted(files, previousFile);
+    await discardPreviousFile(files);
   } else if (await pathExists(files, previousFile)) {
     await quarantineFile(files, previousFile);
   }
@@ -109,5 +124,5 @@ export async function replaceDataFile(
   }
 
   await ignoreRejection(deleteOtherLatestCopies(files, copyPath));
-  await ignoreRejection(ensureDeleted(files, previousFile));
+  await ignoreRejection(discardPreviousFile(files));
 }
