@@ -1,5 +1,8 @@
 const axe = require('axe-core');
-const { expect, test } = require('./support/fixtures');
+const { serializeRecords } = require('../../src/features/storage/fileFormat');
+const { buildRecords } = require('../support/builders');
+const { expect, openApp, test } = require('./support/fixtures');
+const { relaunchWithDataFile } = require('./support/relaunchWithDataFile');
 const { visitEmptyScreens, ...sampleVisitors } = require('./support/screenVisitors');
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -41,6 +44,15 @@ for (const colorScheme of ['light', 'dark']) {
     test.use({ colorScheme });
 
     test('visitEmptyScreens', ({ app }) => visitEmptyScreens(app, createAudit(app)));
+
+    // React logs the render error, which the `app` fixture would reject.
+    test('the render error screen', async ({ page }) => {
+      const app = await openApp(page);
+      await app.loadSample(2);
+      await relaunchWithDataFile(page, serializeRecords({ ...buildRecords(), doses: [null] }));
+      await expect(app.getControl('heading', 'This screen could not be shown')).toBeVisible();
+      await createAudit(app)('render-error');
+    });
 
     for (const [name, visitScreens] of Object.entries(sampleVisitors)) {
       test(name, async ({ app }) => {

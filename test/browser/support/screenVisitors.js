@@ -1,4 +1,5 @@
 const { expect } = require('@playwright/test');
+const { relaunchWithDataFile } = require('./relaunchWithDataFile');
 
 /** Visits the screens of a fresh install, calling `inspectScreen(name)` on each. */
 async function visitEmptyScreens(app, inspectScreen) {
@@ -111,6 +112,45 @@ async function visitRecoveryScreens(app, inspectScreen) {
   await app.page.reload();
   await expect(app.getText('Newest valid backup')).toBeVisible();
   await inspectScreen('damaged');
+
+  await relaunchWithDataFile(app.page, '{"format":"daynotch","schemaVersion":2}');
+  await expect(app.getControl('heading', 'Update Daynotch')).toBeVisible();
+  await app.pressButton('Try again');
+  await expect(app.alert).toBeVisible();
+  await inspectScreen('newer-version');
+}
+
+async function visitFailedWipeScreens(app, inspectScreen) {
+  // The notification stand-in stores its state here, so cancelling fails until the next reload.
+  await app.page.evaluate(() => {
+    window.Storage.prototype.setItem = () => {
+      throw new Error('setItem is disabled');
+    };
+  });
+  await app.openSetting('Clear All Data');
+  await app.fillField('Type DELETE', 'DELETE');
+  await app.pressButton('Erase everything');
+  await expect(app.getControl('heading', 'Erasing did not finish')).toBeVisible();
+  await inspectScreen('wipe-incomplete');
+
+  await app.page.reload();
+  await expect(app.toast).toHaveText('All data erased');
+  await app.panel.getByRole('button', { name: 'Damage data file' }).click();
+  await expect(app.files).toHaveCount(1);
+  await app.page.reload();
+  await expect(app.getControl('button', 'Start empty')).toBeVisible();
+  await inspectScreen('damaged-without-backup');
+}
+
+async function visitExportProgress(app, inspectScreen) {
+  // A capture that never finishes keeps the progress screen open.
+  await app.page.evaluate(() => {
+    window.HTMLImageElement.prototype.decode = () => new Promise(() => {});
+  });
+  await app.openSetting('Export');
+  await app.pressButton('Create and share');
+  await expect(app.getControl('progressbar', /^Page 1 of/)).toBeVisible();
+  await inspectScreen('export-progress');
 }
 
 module.exports = {
@@ -119,4 +159,6 @@ module.exports = {
   visitHistoryScreens,
   visitSettingsScreens,
   visitRecoveryScreens,
+  visitFailedWipeScreens,
+  visitExportProgress,
 };
